@@ -1,0 +1,3 @@
+export * from './calendar';
+export * from './days';
+export * from './format';

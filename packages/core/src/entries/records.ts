@@ -1,0 +1,71 @@
+import { type Change, NeedsAnswer, patch } from '../change';
+import {
+  isFinished,
+  isoSpan,
+  lengthOf,
+  LONGEST_ENTRY,
+  SHORTEST_ENTRY,
+  type Span,
+  type TimeEntry,
+  toIso,
+} from '../model';
+import { untrackedIn } from './queries';
+
+type EntryFields = Pick<TimeEntry, 'categoryId' | 'source'> & Partial<TimeEntry>;
+
+export function newEntry(change: Change, fields: EntryFields): TimeEntry {
+  const now = toIso(change.now);
+  return {
+    id: fields.id ?? change.newId(),
+    title: null,
+    start: now,
+    end: null,
+    note: null,
+    deepWork: false,
+    focusSessionId: null,
+    createdAt: now,
+    updatedAt: now,
+    ...fields,
+  };
+}
+
+/** Stores an entry whose time is known to be free. */
+export function addEntry(change: Change, entry: TimeEntry): void {
+  patch(change, isFinished(entry) ? { entries: change.data.entries.add(entry) } : { running: entry });
+  change.edits.added.push(entry);
+}
+
+export function removeEntry(change: Change, entry: TimeEntry): void {
+  patch(change, isFinished(entry) ? { entries: change.data.entries.remove(entry) } : { running: null });
+  const { added, removed } = change.edits;
+  if (added.includes(entry)) added.splice(added.indexOf(entry), 1);
+  else removed.push(entry);
+}
+
+/** Logs the parts of `span` that no entry holds, and gives their length. */
+export function logFreeTime(change: Change, span: Span, fields: EntryFields): number {
+  let logged = 0;
+  for (const free of untrackedIn(change.data, span, Infinity)) {
+    const pieces = lengthOf(free) < SHORTEST_ENTRY ? 0 : Math.ceil(lengthOf(free) / LONGEST_ENTRY);
+    const cut = (piece: number) => free.start + Math.round((lengthOf(free) * piece) / pieces);
+    for (let piece = 0; piece < pieces; piece++) {
+      addEntry(
+        change,
+        newEntry(change, { ...fields, ...isoSpan({ start: cut(piece), end: cut(piece + 1) }) }),
+      );
+    }
+    if (pieces > 0) logged += lengthOf(free);
+  }
+  return logged;
+}
+
+/** `entry` finished over `span`. Only a live entry can pass 24 hours, and then the user gives its end. */
+export function finishedOver(change: Change, entry: TimeEntry, span: Span): TimeEntry {
+  let { end } = span;
+  if (lengthOf(span) > LONGEST_ENTRY) {
+    const allowed = { start: span.start + SHORTEST_ENTRY, end: span.start + LONGEST_ENTRY };
+    end = change.answers.realEnd ?? end;
+    if (end < allowed.start || end > allowed.end) throw new NeedsAnswer({ kind: 'realEnd', entry, allowed });
+  }
+  return { ...entry, ...isoSpan({ start: span.start, end }), updatedAt: toIso(change.now) };
+}

@@ -1,0 +1,26 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+// The longest emoji has 15 code units. Without this bound, one "character" could fill a storage key.
+const UNITS_PER_CHARACTER = 16;
+
+/** The first `limit` characters, as a reader counts them: an emoji is never cut in half. */
+export function clipText(text: string, limit: number): string {
+  if (text.length <= limit) return text;
+  let units = 0;
+  let characters = 0;
+  for (const character of splitGraphemes(text)) {
+    characters += Math.ceil(character.length / UNITS_PER_CHARACTER);
+    if (characters > limit) break;
+    units += character.length;
+  }
+  return text.slice(0, units);
+}
+
+export const fitsText = (text: string, limit: number): boolean =>
+  clipText(text, limit).length === text.length;
+
+/** Two category names are the same name when their keys are equal. */
+export const nameKey = (name: string): string => name.trim().normalize('NFC').toLowerCase();
+
+export const plural = (count: number, one: string, many = `${one}s`): string =>
+  `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;

@@ -1,0 +1,3 @@
+export * from './database';
+export * from './errors';
+export * from './recovery';

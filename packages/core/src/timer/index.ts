@@ -1,0 +1,4 @@
+export * from './actions';
+export * from './machine';
+export * from './phases';
+export * from './view';
