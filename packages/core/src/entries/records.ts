@@ -8,6 +8,7 @@ import {
   type Span,
   type TimeEntry,
   toIso,
+  totalLength,
 } from '../model';
 import { untrackedIn } from './queries';
 
@@ -42,21 +43,23 @@ export function removeEntry(change: Change, entry: TimeEntry): void {
   else removed.push(entry);
 }
 
+/** `span` as lengths that an entry may have: nothing under a minute, and a cut every 24 hours. */
+export function entrySized(span: Span): Span[] {
+  const pieces: Span[] = [];
+  for (let { start } = span; span.end - start >= SHORTEST_ENTRY;) {
+    const fits = span.end - start <= LONGEST_ENTRY;
+    const end = fits ? span.end : Math.min(start + LONGEST_ENTRY, span.end - SHORTEST_ENTRY);
+    pieces.push({ start, end });
+    start = end;
+  }
+  return pieces;
+}
+
 /** Logs the parts of `span` that no entry holds, and gives their length. */
 export function logFreeTime(change: Change, span: Span, fields: EntryFields): number {
-  let logged = 0;
-  for (const free of untrackedIn(change.data, span, Infinity)) {
-    const pieces = lengthOf(free) < SHORTEST_ENTRY ? 0 : Math.ceil(lengthOf(free) / LONGEST_ENTRY);
-    const cut = (piece: number) => free.start + Math.round((lengthOf(free) * piece) / pieces);
-    for (let piece = 0; piece < pieces; piece++) {
-      addEntry(
-        change,
-        newEntry(change, { ...fields, ...isoSpan({ start: cut(piece), end: cut(piece + 1) }) }),
-      );
-    }
-    if (pieces > 0) logged += lengthOf(free);
-  }
-  return logged;
+  const pieces = untrackedIn(change.data, span, Infinity).flatMap(entrySized);
+  for (const piece of pieces) addEntry(change, newEntry(change, { ...fields, ...isoSpan(piece) }));
+  return totalLength(pieces);
 }
 
 /** `entry` finished over `span`. Only a live entry can pass 24 hours, and then the user gives its end. */

@@ -39,3 +39,41 @@ export function* eachOf<T>(items: readonly T[], visit: (item: T, index: number) 
     if (index % 64 === 63) yield index / items.length;
   }
 }
+
+const BATCH = 200;
+
+/** What `convert` makes of each batch of `items`. */
+export function* inBatches<T, R>(items: readonly T[], convert: (batch: T[], from: number) => R): Job<R[]> {
+  const results: R[] = [];
+  for (let from = 0; from < items.length; from += BATCH) {
+    results.push(convert(items.slice(from, from + BATCH), from));
+    yield from / items.length;
+  }
+  return results;
+}
+
+const SORT_RUN = 512;
+
+/** A stable merge sort that can be interrupted. */
+export function* sortedBy<T>(items: readonly T[], keyOf: (item: T) => string | number): Job<T[]> {
+  type Run = { key: string | number; item: T }[];
+  function* sortRun(from: number, to: number): Job<Run> {
+    if (to - from <= SORT_RUN) {
+      yield from / Math.max(1, items.length);
+      const run = items.slice(from, to).map((item) => ({ key: keyOf(item), item }));
+      return run.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
+    }
+    const middle = (from + to) >>> 1;
+    const left = yield* sortRun(from, middle);
+    const right = yield* sortRun(middle, to);
+    if (left.at(-1)!.key <= right[0]!.key) return left.concat(right);
+    const merged: Run = [];
+    let [l, r] = [0, 0];
+    while (l < left.length && r < right.length) {
+      const count = merged.push(right[r]!.key < left[l]!.key ? right[r++]! : left[l++]!);
+      if (count % SORT_RUN === 0) yield to / items.length;
+    }
+    return merged.concat(left.slice(l), right.slice(r));
+  }
+  return (yield* sortRun(0, items.length)).map(({ item }) => item);
+}

@@ -43,6 +43,14 @@ const SEEDS = [
   { name: 'Entertainment', color: CATEGORY_COLORS.Rose, icon: 'clapperboard', productive: false },
 ];
 
+/** Their ids are fixed, so a backup restored on a new phone does not double them. */
+export const seededCategories = (now: number): Category[] =>
+  SEEDS.map((seed, index) => ({
+    ...newCategory([], `00000000-0000-4000-8000-00000000000${index + 1}`, seed.name, now),
+    ...seed,
+    sortOrder: index,
+  }));
+
 export const IDLE_TIMER: TimerRuntime = {
   phase: 'idle',
   phaseEndsAt: null,
@@ -65,12 +73,7 @@ export const IDLE_TIMER: TimerRuntime = {
 /** The data of a first launch. */
 export function freshData(now: number): Data {
   return {
-    // Fixed ids, so a backup restored on a new phone does not double these.
-    categories: SEEDS.map((seed, index) => ({
-      ...newCategory([], `00000000-0000-4000-8000-00000000000${index + 1}`, seed.name, now),
-      ...seed,
-      sortOrder: index,
-    })),
+    categories: seededCategories(now),
     entries: entryList([]),
     running: null,
     sessions: sessionList([]),

@@ -1,5 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { NAME_LIMIT } from './limits';
+
 // The longest emoji has 15 code units. Without this bound, one "character" could fill a storage key.
 const UNITS_PER_CHARACTER = 16;
 
@@ -21,6 +23,15 @@ export const fitsText = (text: string, limit: number): boolean =>
 
 /** Two category names are the same name when their keys are equal. */
 export const nameKey = (name: string): string => name.trim().normalize('NFC').toLowerCase();
+
+/** `name`, with a number after it if one of `others` has it already. */
+export function freeName(name: string, others: readonly { name: string }[]): string {
+  const taken = new Set(others.map((other) => nameKey(other.name)));
+  let free = name;
+  for (let number = 2; taken.has(nameKey(free)); number++)
+    free = `${clipText(name, NAME_LIMIT - 4)} ${number}`;
+  return free;
+}
 
 export const plural = (count: number, one: string, many = `${one}s`): string =>
   `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;

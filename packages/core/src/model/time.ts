@@ -23,6 +23,9 @@ export const isoSpan = (span: Span) => ({ start: toIso(span.start), end: toIso(s
 
 export const lengthOf = (span: Span): number => span.end - span.start;
 
+export const totalLength = (spans: readonly Span[]): number =>
+  spans.reduce((sum, span) => sum + lengthOf(span), 0);
+
 export const sharedLength = (a: Span, b: Span): number =>
   Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start));
 

@@ -65,7 +65,7 @@ export interface PickedFile {
   name: string;
   /** In bytes; known without reading the file. */
   size: number;
-  text(): Promise<string>;
+  bytes(): Promise<Uint8Array>;
   /** Removes the app's own copy, never the user's file. */
   release(): void;
 }

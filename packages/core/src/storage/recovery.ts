@@ -4,9 +4,9 @@ import {
   entryList,
   entrySchema,
   type FinishedEntry,
+  freeName,
   freshData,
   isFinished,
-  nameKey,
   newCategory,
   type RecordList,
   type Schema,
@@ -46,13 +46,9 @@ function inOrder<T extends { id: string }>(records: T[], { sortKey }: RecordList
 /** `categories`, with a stand-in for each id that only the records still know. */
 function withLostCategories(categories: readonly Category[], ids: (string | null)[], now: number) {
   const all = [...categories];
-  let number = 0;
   for (const id of new Set(ids)) {
     if (!id || all.some((category) => category.id === id)) continue;
-    const names = new Set(all.map((category) => nameKey(category.name)));
-    do number++;
-    while (names.has(`recovered ${number}`));
-    all.push(newCategory(all, id, `Recovered ${number}`, now));
+    all.push(newCategory(all, id, freeName('Recovered', all), now));
   }
   return all;
 }

@@ -9,9 +9,10 @@ import {
   type TimerSettings,
   timerSettingsSchema,
   titleSchema,
+  totalLength,
 } from '../model';
 import { stepTimer, type TimerEvent, type TimerWorld } from './machine';
-import { currentPhase, idleBefore, totalLength, workedStretches } from './phases';
+import { currentPhase, idleBefore, workedStretches } from './phases';
 import { saveWork } from './save-work';
 import { nextCategory } from './view';
 

@@ -9,6 +9,7 @@ import {
   type TimerSettings,
   toInstant,
   toIso,
+  totalLength,
 } from '../model';
 import {
   currentPhase,
@@ -19,7 +20,6 @@ import {
   phaseMinutes,
   resumed,
   runningOver,
-  totalLength,
   workedStretches,
 } from './phases';
 

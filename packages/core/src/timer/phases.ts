@@ -41,9 +41,6 @@ export function workedStretches(timer: TimerRuntime, now: number): Span[] {
   return run ? [...closed, { start: run.start, end: run.end - secondsLeft(timer, now) * SECOND }] : closed;
 }
 
-export const totalLength = (spans: readonly Span[]): number =>
-  spans.reduce((sum, span) => sum + lengthOf(span), 0);
-
 /** Time that the timer has worked and not yet written as entries. */
 export const timeHeldBy = (timer: TimerRuntime, now: number): Span[] => [
   ...timer.away.flatMap((work) => work.stretches.map(spanOf)),

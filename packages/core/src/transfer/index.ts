@@ -1,0 +1,10 @@
+export { writeBackup } from './backup-write';
+export { type Columns, DURATION_UNITS, type DurationUnit, givesTimes, type Role } from './csv/columns';
+export type { SheetChoices, SheetQuestion, SheetReport } from './csv/interpret';
+export type { Sheet } from './csv/sheet';
+export { writeCsv } from './csv/write';
+export { describePreview } from './describe';
+export { type Incoming, UnrecognisedFile } from './incoming';
+export { mergeIncoming } from './merge';
+export { type OpenedFile, openFile } from './open-file';
+export { type Preview, previewImport } from './preview';
