@@ -1,6 +1,8 @@
 import type { Day } from '@hourwick/core/calendar';
 import type { Ports } from '@hourwick/core/ports';
-import { type ComponentType, createContext, use } from 'react';
+import type { ComponentType } from 'react';
+
+import { requiredContext } from './required-context';
 
 interface PickerFieldProps {
   /** The accessible name, as "Start date". */
@@ -30,10 +32,4 @@ export interface Services extends Ports {
   TimeField: ComponentType<TimeFieldProps>;
 }
 
-export const ServicesContext = createContext<Services | null>(null);
-
-export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('The entry point must hand in the services.');
-  return services;
-}
+export const [ServicesContext, useServices] = requiredContext<Services>('services');

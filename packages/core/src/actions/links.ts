@@ -1,7 +1,7 @@
 import { categoryNamed } from '../categories';
 import { type Action, Refusal } from '../change';
 import { startLive, stopLive } from '../entries';
-import { sendTimer, setFocusCategory, setFocusTitle, startFocus } from '../timer';
+import { nextCategory, sendTimer, setFocusSubject, startFocus } from '../timer';
 
 export interface LinkParams {
   category?: string;
@@ -30,9 +30,8 @@ export const focusLink =
     if (change.data.timerRuntime.sessionId) {
       if (named || title)
         change.notices.push('A focus session is already under way, so it goes on as it was.');
-    } else {
-      if (named) setFocusCategory(named.id)(change);
-      if (named || title) setFocusTitle(title ?? '')(change);
+    } else if (named || title) {
+      setFocusSubject((named ?? nextCategory(change.data)).id, title ?? '')(change);
     }
     startFocus(change);
   };

@@ -13,8 +13,8 @@ export interface Trim {
 
 export type Question =
   | { kind: 'overlap'; trims: Trim[] }
-  /** A live entry has run past 24 hours. Its end must lie in `allowed`, both ends included. */
-  | { kind: 'realEnd'; entry: TimeEntry; allowed: Span }
+  /** A live entry has run past 24 hours. */
+  | { kind: 'realEnd'; entry: TimeEntry }
   | { kind: 'dropWork'; worked: number };
 
 export interface Answers {

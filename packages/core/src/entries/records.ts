@@ -10,6 +10,7 @@ import {
   toIso,
   totalLength,
 } from '../model';
+import { lengthProblem } from './draft';
 import { untrackedIn } from './queries';
 
 type EntryFields = Pick<TimeEntry, 'categoryId' | 'source'> & Partial<TimeEntry>;
@@ -66,9 +67,8 @@ export function logFreeTime(change: Change, span: Span, fields: EntryFields): nu
 export function finishedOver(change: Change, entry: TimeEntry, span: Span): TimeEntry {
   let { end } = span;
   if (lengthOf(span) > LONGEST_ENTRY) {
-    const allowed = { start: span.start + SHORTEST_ENTRY, end: span.start + LONGEST_ENTRY };
     end = change.answers.realEnd ?? end;
-    if (end < allowed.start || end > allowed.end) throw new NeedsAnswer({ kind: 'realEnd', entry, allowed });
+    if (lengthProblem({ start: span.start, end })) throw new NeedsAnswer({ kind: 'realEnd', entry });
   }
   return { ...entry, ...isoSpan({ start: span.start, end }), updatedAt: toIso(change.now) };
 }

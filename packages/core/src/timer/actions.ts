@@ -51,18 +51,13 @@ export const startFocus: Action = (change) => {
   sendTimer('resume')(change);
 };
 
-export const setFocusCategory =
-  (id: string): Action =>
+export const setFocusSubject =
+  (categoryId: string, text: string): Action =>
   (change) => {
-    const categoryId = requireActive(change.data, id).id;
-    patch(change, { timerRuntime: { ...change.data.timerRuntime, categoryId } });
-  };
-
-export const setFocusTitle =
-  (text: string): Action =>
-  (change) => {
+    const { timerRuntime } = change.data;
+    if (categoryId !== timerRuntime.categoryId) requireActive(change.data, categoryId);
     refuseProblems({ title: problemWith(titleSchema, text.trim()) });
-    patch(change, { timerRuntime: { ...change.data.timerRuntime, title: text.trim() || null } });
+    patch(change, { timerRuntime: { ...timerRuntime, categoryId, title: text.trim() || null } });
   };
 
 /** Credits or drops the work that ran out of sight. Discard also ends a phase that followed from it. */

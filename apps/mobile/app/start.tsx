@@ -1,0 +1,7 @@
+import { startLink } from '@hourwick/core/actions';
+
+import { LinkAction } from '@/components/shell/LinkAction';
+
+export default function Start() {
+  return <LinkAction action={startLink} leadsTo="/" />;
+}

@@ -1,0 +1,7 @@
+import { stopLink } from '@hourwick/core/actions';
+
+import { LinkAction } from '@/components/shell/LinkAction';
+
+export default function Stop() {
+  return <LinkAction action={stopLink} leadsTo="/" />;
+}

@@ -1,0 +1,1 @@
+export { TimerSettingsScreen as default } from '@/components/focus/TimerSettingsScreen';
