@@ -54,7 +54,8 @@ export const undoEdits =
   ({ added, removed }: EntryEdits): Action =>
   (change) => {
     const isStored = (entry: TimeEntry) => findEntry(change.data, entry.id) === entry;
-    const alreadyUndone = removed.every(isStored) && !added.some(isStored);
+    const created = added.filter((entry) => !removed.some(({ id }) => id === entry.id));
+    const alreadyUndone = removed.every(isStored) && !created.some(({ id }) => findEntry(change.data, id));
     if (alreadyUndone) return;
     const changedSince = new Refusal('That entry has changed since, so this cannot be undone.');
     for (const entry of added) {
