@@ -3,5 +3,5 @@ import { startLink } from '@hourwick/core/actions';
 import { LinkAction } from '@/components/shell/LinkAction';
 
 export default function Start() {
-  return <LinkAction action={startLink} leadsTo="/" />;
+  return <LinkAction action={startLink} targetTab="/" />;
 }
