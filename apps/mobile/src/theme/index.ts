@@ -28,13 +28,16 @@ export const tint = (color: string, opacity: number): string =>
 /** The two background glows: top left, then bottom right. */
 export const glows = {
   timeline: ['#3B3BA8', '#8A4516'],
-  work: ['#A5520F', '#6B1F66'],
-  shortBreak: ['#12705A', '#1B4C86'],
+  work: ['#90460B', '#6B1F66'],
+  shortBreak: ['#0F6450', '#1B4C86'],
   longBreak: ['#27479E', '#55309A'],
   analytics: ['#125C8A', '#35309A'],
-  insights: ['#62289A', '#0F6654'],
+  insights: ['#62289A', '#0F6452'],
   plain: ['#34346E', '#3F2A5C'],
 } as const;
+
+/** The opacity at the centre of the brighter glow. Text contrast depends on it. */
+export const MAX_GLOW_OPACITY = 0.46;
 
 export type Mood = keyof typeof glows;
 

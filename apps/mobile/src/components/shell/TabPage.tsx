@@ -54,7 +54,7 @@ export function TabPage({ title, eyebrow, eyebrowTestID, mood, tools, children }
 export function TabScroll({ children }: { children: ReactNode }) {
   const paddingBottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + RUNNING_BAR_HEIGHT + space.md;
   return (
-    <ScrollView contentContainerStyle={[layout.column, layout.stack, { paddingBottom }]}>
+    <ScrollView tabIndex={0} contentContainerStyle={[layout.column, layout.stack, { paddingBottom }]}>
       {children}
     </ScrollView>
   );

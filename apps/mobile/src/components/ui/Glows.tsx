@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { colors, glows, layout, type Mood } from '@/theme';
+import { colors, glows, layout, MAX_GLOW_OPACITY, type Mood } from '@/theme';
 
 const drift = (x: number, y: number) =>
   css.keyframes({
@@ -12,7 +12,7 @@ const drift = (x: number, y: number) =>
   });
 
 const PLACES = [
-  { x: 0.08, y: 0.02, opacity: 0.46, seconds: 17, path: drift(70, 50) },
+  { x: 0.08, y: 0.02, opacity: MAX_GLOW_OPACITY, seconds: 17, path: drift(70, 50) },
   { x: 1, y: 0.88, opacity: 0.34, seconds: 23, path: drift(-60, -80) },
 ];
 
