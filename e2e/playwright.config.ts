@@ -22,5 +22,9 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     permissions: ['notifications'],
   },
-  webServer: { command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`, cwd: '..', port },
+  webServer: {
+    command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`,
+    cwd: '..',
+    port,
+  },
 });

@@ -6,7 +6,9 @@ import type { Page } from '@playwright/test';
  */
 export const enlargeText = (page: Page) =>
   page.evaluate(() => {
-    const changes = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea')]
+    const changes = [
+      ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
+    ]
       .filter((element) => !element.dataset.enlarged)
       .map((element) => {
         let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
