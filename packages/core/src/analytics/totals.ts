@@ -54,7 +54,7 @@ export function storedTotals(data: Data, span: Span): Totals {
   return totals;
 }
 
-export const productiveTime = (totals: Totals, categories: readonly Category[]): number =>
+const sumProductiveTime = (totals: Totals, categories: readonly Category[]): number =>
   categories.reduce(
     (sum, { id, productive }) => sum + (productive ? (totals.byCategory.get(id) ?? 0) : 0),
     0,
@@ -79,7 +79,7 @@ export interface FocusScore {
 const roundHalfUp = (value: number) => Math.round(value + 1e-9);
 
 export function focusScore(totals: Totals, categories: readonly Category[], days: number): FocusScore {
-  const productive = productiveTime(totals, categories);
+  const productive = sumProductiveTime(totals, categories);
   const deepTarget = days * HOUR;
   const share = totals.tracked > 0 ? (SCORE_WEIGHTS.productive * productive) / totals.tracked : 0;
   const value = roundHalfUp(share + SCORE_WEIGHTS.deep * Math.min(1, totals.deep / deepTarget));

@@ -8,16 +8,14 @@ import { Scenario, STUDY_ID, WORK_ID } from '../../../test/scenario';
 import { SECOND, toIso } from '../../model';
 
 const listExportedFields = ({ data }) =>
-  data.entries
-    .all()
-    .map(({ categoryId, title, start, end, note, deepWork }) => ({
-      categoryId,
-      title,
-      start,
-      end,
-      note,
-      deepWork,
-    }));
+  data.entries.all().map(({ categoryId, title, start, end, note, deepWork }) => ({
+    categoryId,
+    title,
+    start,
+    end,
+    note,
+    deepWork,
+  }));
 
 async function expectRoundTrip(source) {
   const target = new Scenario({ zone: 'Asia/Tokyo' });
