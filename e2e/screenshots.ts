@@ -1,5 +1,5 @@
 import { FLOWS } from './support/flows';
-import { enlargeText } from './support/large-text';
+import { enlargeText, overrideFontScale } from './support/large-text';
 import { test } from './support/test';
 
 const VIEWPORTS = {
@@ -21,6 +21,7 @@ const ANIMATION_DELAY_MS = 400;
 for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(viewportName, () => {
     test.use({ viewport, deviceScaleFactor: viewportName === '390' ? 2 : 1 });
+    if (viewportName === 'large-text') test.beforeEach(({ context }) => overrideFontScale(context));
 
     for (const [flowName, runFlow] of Object.entries(FLOWS)) {
       test(flowName, ({ app }) =>

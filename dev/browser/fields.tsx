@@ -28,7 +28,7 @@ function Input({ type, label, value, invalid, onPick }: InputProps) {
       }}
       onBlur={() => setTyping(undefined)}
       style={{
-        flex: type === 'date' ? '1 1 140px' : '1 1 120px',
+        flex: type === 'date' ? '1 1 9.3em' : '1 1 8em',
         minWidth: 0,
         minHeight: 48,
         boxSizing: 'border-box',

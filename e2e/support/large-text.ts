@@ -1,9 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 
-/**
- * Doubles the text on the page, up to each text's own `maxFontSizeMultiplier`, as a phone at 200% does.
- * A browser has no such setting, so `fontScale` stays 1 and layouts that read it do not adapt here.
- */
+/** Makes `useWindowDimensions()` report a `fontScale` of 2. react-native-web hard-codes it as 1. */
+export const overrideFontScale = (context: BrowserContext) =>
+  context.route('**/_expo/**/*.js', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replaceAll('fontScale:1', 'fontScale:2') });
+  });
+
+/** Doubles the text on the page, up to each element's `maxFontSizeMultiplier`, as a phone at 200% does. */
 export const enlargeText = (page: Page) =>
   page.evaluate(() => {
     const changes = [

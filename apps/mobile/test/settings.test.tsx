@@ -109,4 +109,12 @@ describe('Import a file', () => {
     expect(screen.getByText('File not recognised')).toBeVisible();
     expect(screen.getByText(/not valid JSON/)).toBeVisible();
   });
+
+  it('previews another file after an invalid one', async () => {
+    services.files.pick.mockResolvedValue(createPickedFile('{"app":'));
+    await pressButton('Import a file');
+    services.files.pick.mockResolvedValue(createPickedFile('Start,End\n2027-01-06 09:00,10:00'));
+    await pressButton('Pick another file');
+    expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled();
+  });
 });

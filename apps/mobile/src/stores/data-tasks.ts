@@ -19,6 +19,18 @@ export async function exportData(tracker: Tracker, format: 'backup' | 'csv', onP
   }
 }
 
+/** Opens the file picker and stores its result in `pickedFile`. Returns false on cancellation or failure. */
+export async function pickImportFile(tracker: Tracker): Promise<boolean> {
+  try {
+    const pickedFile = await tracker.ports.files.pick();
+    if (pickedFile) tracker.state.setState({ pickedFile });
+    return pickedFile !== null;
+  } catch (error) {
+    tracker.prompts.fail(error, 'Could not open that file.');
+    return false;
+  }
+}
+
 /** Merges afresh inside the write queue, so that nothing logged since the preview is lost. */
 export async function importData(tracker: Tracker, incoming: Incoming, onProgress: OnProgress) {
   try {

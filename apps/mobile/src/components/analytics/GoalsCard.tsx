@@ -19,7 +19,7 @@ export function GoalsCard({ day }: { day: Day }) {
   );
   if (goals.length === 0) return null;
   return (
-    <Frost title={day === ledger.today ? 'Goals' : `Goals for ${formatDate(day, ledger.today)} and its week`}>
+    <Frost title={day === ledger.today ? 'Goals' : `Goals · ${formatDate(day, ledger.today)}`}>
       {goals.map((progress) => (
         <View key={progress.category.id} accessible testID="goal-row" style={{ gap: space.xs }}>
           <View style={layout.spread}>

@@ -49,7 +49,7 @@ export function SharesCard({ shares, total, children }: SharesCardProps) {
             >
               <View style={[styles.dot, { backgroundColor: share.category.color }]} />
               <View style={layout.fill}>
-                <Txt color={colors.text} numberOfLines={1}>
+                <Txt color={colors.text} numberOfLines={2}>
                   {share.category.name}
                 </Txt>
                 {share === chosen && <Txt kind="caption">{formatDuration(share.length)}</Txt>}
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   card: { gap: space.xs, padding: space.sm },
   ring: { padding: space.sm },
   legend: { flexGrow: 1, flexShrink: 1 },
-  row: { paddingHorizontal: space.sm, borderRadius: radius.control },
+  row: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.control },
   chosen: { backgroundColor: colors.frost },
   dot: { width: 8, height: 8, borderRadius: 4 },
   footer: {

@@ -35,8 +35,9 @@ export const YearMap = memo(function YearMap() {
     const y = bandHeight * Math.floor(week / WEEKS_PER_BAND) + LABEL_HEIGHT - 8 + step * (index % 7);
     return { day, x, y, length: ledger.day(day).tracked };
   });
+  // A month is labelled at its first week, or at its second where that starts a band.
   const months = cells.filter(
-    ({ day, x }, index) => index % 7 === 0 && dateOf(day).date <= 7 && x < width - 22,
+    ({ day, x }, index) => index % 7 === 0 && dateOf(day).date <= (x === 0 ? 14 : 7) && x < width - 22,
   );
   const chosen = cells.find((cell) => cell.day === chosenDay);
   const tracked = `${plural(cells.filter((cell) => cell.length > 0).length, 'day')} tracked`;

@@ -11,7 +11,7 @@ export const BREATH_REACH = 1.24;
 // Four seconds out, four seconds back.
 const BREATH = {
   animationName: css.keyframes({
-    from: { opacity: 0.45, transform: [{ scale: 0.87 }] },
+    from: { opacity: 0.7, transform: [{ scale: 0.9 }] },
     to: { opacity: 1, transform: [{ scale: 1 }] },
   }),
   animationDuration: '4s',
@@ -34,7 +34,7 @@ export function BreathingRing({ size }: { size: number }) {
 const styles = StyleSheet.create({
   halo: {
     position: 'absolute',
-    padding: 14,
+    padding: 10,
     borderRadius: radius.pill,
     backgroundColor: tint(colors.accent, 0.04),
     pointerEvents: 'none',
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     flex: 1,
     borderWidth: 1,
     borderRadius: radius.pill,
-    borderColor: tint(colors.accent, 0.3),
+    borderColor: tint(colors.accent, 0.36),
     backgroundColor: tint(colors.accent, 0.04),
   },
 });

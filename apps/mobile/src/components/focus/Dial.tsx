@@ -36,7 +36,7 @@ function Arc({ timer, size }: FaceProps) {
         thickness={10}
         borderWidth={0}
         strokeCap="round"
-        color={timer.status === 'running' ? color : tint(color, 0.55)}
+        color={timer.status === 'paused' ? colors.muted : color}
         unfilledColor={colors.hairline}
       />
     </View>
@@ -63,7 +63,7 @@ export function Dial({ timer }: { timer: TimerView }) {
   const tap = useTapAction();
   const locale = useLocale();
   const { height } = useWindowDimensions();
-  const size = Math.round(Math.min(useColumnWidth() / BREATH_REACH, clamp(height * 0.31, 196, 320)));
+  const size = Math.round(Math.min(useColumnWidth() / BREATH_REACH, clamp(height * 0.32, 196, 380)));
   const resting = timer.status === 'paused' ? 'Paused' : 'Ready';
 
   return (

@@ -28,7 +28,7 @@ export function FocusScreen() {
         />
       }
     >
-      <TabScroll>
+      <TabScroll centred>
         <SubjectButton category={timer.category} title={timer.title} />
         <Dial timer={timer} />
         {timer.canStop ? <CyclePips timer={timer} /> : <QuickPresets />}

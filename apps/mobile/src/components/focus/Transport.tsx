@@ -45,7 +45,7 @@ export function Transport({ timer }: { timer: TimerView }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', justifyContent: 'center', marginBottom: space.xs },
+  controls: { flexDirection: 'row', justifyContent: 'center', marginVertical: space.xs },
   control: { flex: 1, maxWidth: 100, gap: space.sm },
   slot: { height: MAIN_SIZE },
 });

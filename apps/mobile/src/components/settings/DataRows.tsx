@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { RowGroup, TapRow } from '@/components/ui/Rows';
 import { useOneAtATime } from '@/hooks/use-one-at-a-time';
 import { useData, useLocale, useToday, useTracker } from '@/providers/tracker';
-import { eraseData, exportData } from '@/stores/data-tasks';
+import { eraseData, exportData, pickImportFile } from '@/stores/data-tasks';
 import { colors } from '@/theme';
 
 function useLastExport(): string {
@@ -21,11 +21,11 @@ function useLastExport(): string {
 export function DataRows() {
   const tracker = useTracker();
   const lastExport = useLastExport();
-  const alone = useOneAtATime();
+  const runExclusively = useOneAtATime();
   const [progress, setProgress] = useState<{ backup?: string; csv?: string }>({});
 
   const exportAs = (format: 'backup' | 'csv') =>
-    alone(async () => {
+    runExclusively(async () => {
       const show = (fraction: number) =>
         setProgress({ [format]: `Preparing… ${Math.round(100 * fraction)}%` });
       show(0);
@@ -33,15 +33,8 @@ export function DataRows() {
       setProgress({});
     });
 
-  async function pickFile() {
-    try {
-      const pickedFile = await tracker.ports.files.pick();
-      if (!pickedFile) return;
-      tracker.state.setState({ pickedFile });
-      router.navigate('/import');
-    } catch (error) {
-      tracker.prompts.fail(error, 'Could not open that file.');
-    }
+  async function openImport() {
+    if (await pickImportFile(tracker)) router.navigate('/import');
   }
 
   async function erase() {
@@ -78,9 +71,14 @@ export function DataRows() {
         label="Import a file"
         detail="A backup, or a CSV from another tracker"
         glyph="download"
-        onPress={() => alone(pickFile)}
+        onPress={() => runExclusively(openImport)}
       />
-      <TapRow label="Erase all data" glyph="trash" color={colors.danger} onPress={() => alone(erase)} />
+      <TapRow
+        label="Erase all data"
+        glyph="trash"
+        color={colors.danger}
+        onPress={() => runExclusively(erase)}
+      />
     </RowGroup>
   );
 }

@@ -51,13 +51,19 @@ export function TabPage({ title, eyebrow, eyebrowTestID, mood, tools, children }
 }
 
 /** A tab's content, which scrolls under the tab bar and the running bar. */
-export function TabScroll({ children }: { children: ReactNode }) {
+export function TabScroll({ centred, children }: { centred?: boolean; children: ReactNode }) {
   const paddingBottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + RUNNING_BAR_HEIGHT + space.md;
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={[layout.column, layout.stack, { paddingBottom }]}>
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[layout.column, layout.stack, centred && styles.centred, { paddingBottom }]}
+    >
       {children}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: space.lg, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  header: { paddingTop: space.lg, paddingBottom: space.sm },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+});

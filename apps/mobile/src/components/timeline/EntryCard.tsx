@@ -7,6 +7,7 @@ import { GlyphTile } from '@/components/ui/Glyph';
 import { categoryGlyph } from '@/components/ui/glyphs';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
+import { useTextScale } from '@/hooks/use-room';
 import { useData } from '@/providers/tracker';
 import { colors, layout, space, tint } from '@/theme';
 
@@ -23,6 +24,8 @@ export function EntryCard({ entry, length, when, remark, ...rest }: EntryCardPro
   const { name, color, icon } = categoryOf(useData('categories'), entry.categoryId);
   const badge = entry.source === 'pomodoro' ? 'Focus' : isDeepWork(entry) ? 'Deep' : null;
   const duration = formatDuration(length);
+  // With large text, the duration wraps below the title.
+  const flexBasis = useTextScale() > 1.3 ? '100%' : '52%';
   return (
     <Tap
       aria-label={[entry.title, name, when, duration, isDeepWork(entry) && 'deep work', remark]
@@ -36,7 +39,7 @@ export function EntryCard({ entry, length, when, remark, ...rest }: EntryCardPro
       <GlyphTile name={categoryGlyph(icon)} color={color} />
       <View style={layout.fill}>
         <View style={layout.spread}>
-          <Txt kind="strong" numberOfLines={2} style={styles.title}>
+          <Txt kind="strong" numberOfLines={2} style={[styles.title, { flexBasis }]}>
             {entry.title ?? name}
           </Txt>
           <Txt kind="strong" tabular>
@@ -66,7 +69,7 @@ export function EntryCard({ entry, length, when, remark, ...rest }: EntryCardPro
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', paddingHorizontal: space.lg, paddingVertical: space.md - 1 },
   bar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
+  title: { flexGrow: 1, flexShrink: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   badge: {
     overflow: 'hidden',

@@ -10,6 +10,7 @@ import { categoryGlyph } from '@/components/ui/glyphs';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
+import { useTextScale } from '@/hooks/use-room';
 import { useTapAction } from '@/hooks/use-tap-action';
 import { useData, useLocale } from '@/providers/tracker';
 import { colors, layout, space, tint } from '@/theme';
@@ -17,9 +18,12 @@ import { colors, layout, space, tint } from '@/theme';
 import { EarlierSheet } from './EarlierSheet';
 import { openEntry } from './EntryCard';
 
+const MIN_TITLE_WIDTH = 76;
+
 export function RunningCard({ entry }: { entry: TimeEntry }) {
   const tap = useTapAction();
   const locale = useLocale();
+  const textScale = useTextScale();
   const { name, color, icon } = categoryOf(useData('categories'), entry.categoryId);
   const [isMoving, setIsMoving] = useState(false);
   const start = toInstant(entry.start);
@@ -37,7 +41,7 @@ export function RunningCard({ entry }: { entry: TimeEntry }) {
         >
           <GlyphTile name={categoryGlyph(icon)} color={color} />
           <View style={[layout.fill, layout.spread]}>
-            <View style={styles.text}>
+            <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * textScale }]}>
               <Txt kind="eyebrow" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 Running
               </Txt>
@@ -72,10 +76,11 @@ export function RunningCard({ entry }: { entry: TimeEntry }) {
 
 const styles = StyleSheet.create({
   main: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 76 },
+  text: { flexGrow: 1, flexShrink: 1 },
   earlier: {
     alignContent: 'center',
     paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
     borderTopWidth: 1,
     borderTopColor: colors.frost,
   },

@@ -44,6 +44,7 @@ export function TimelineScreen() {
           glyph="plus"
           solid={colors.accent}
           size={ADD_BUTTON_HEIGHT - space.lg}
+          iconSize={28}
           onPress={() => router.navigate('/entry')}
           style={styles.add}
         />

@@ -10,9 +10,9 @@ import { Meter } from '@/components/ui/Meter';
 import { Txt } from '@/components/ui/Txt';
 import { useTracked, useTracker } from '@/providers/tracker';
 import { importData } from '@/stores/data-tasks';
-import { colors } from '@/theme';
 
 import { ColumnPicker } from './ColumnPicker';
+import { ImportError } from './ImportError';
 import { PreviewLists } from './PreviewLists';
 import { SheetQuestionCard } from './SheetQuestionCard';
 import { useImport } from './use-import';
@@ -70,14 +70,7 @@ function ImportSteps({ file }: { file: PickedFile }) {
     }
     return (
       <>
-        {'cause' in outcome && (
-          <Blank
-            glyph="triangle-alert"
-            color={colors.danger}
-            title="File not recognised"
-            detail={outcome.cause}
-          />
-        )}
+        {'cause' in outcome && <ImportError cause={outcome.cause} />}
         {question && <SheetQuestionCard question={question} onChoose={choose} />}
         {preview && (
           <Txt>{hasChanges ? 'Nothing changes until you press Import.' : 'This file holds nothing new.'}</Txt>

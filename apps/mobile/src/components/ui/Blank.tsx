@@ -32,7 +32,7 @@ export function Blank({ glyph, color = colors.accent, title, detail, children }:
         {title}
       </Txt>
       {detail && <Txt centred>{detail}</Txt>}
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -48,6 +48,7 @@ export function ReadingHistory() {
 
 const styles = StyleSheet.create({
   blank: { alignSelf: 'center', width: '100%', maxWidth: 300, gap: space.md, paddingVertical: space.xxxl },
+  actions: { gap: space.md, marginTop: space.md },
   halo: {
     alignSelf: 'center',
     width: 72,

@@ -1,22 +1,19 @@
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
 
+import { useColumnWidth } from '@/hooks/use-room';
 import { space } from '@/theme';
 
-/** One line of pills that scrolls sideways, out to the column's edges. */
+/** A horizontally scrolling row of pills. It starts at the content column and is clipped by the window. */
 export function PillStrip(props: ScrollViewProps) {
+  const columnMargin = (useWindowDimensions().width - useColumnWidth()) / 2;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.content}
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -columnMargin }}
+      contentContainerStyle={{ gap: space.sm, paddingHorizontal: columnMargin }}
       {...props}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.xl },
-  content: { gap: space.sm, paddingHorizontal: space.xl },
-});

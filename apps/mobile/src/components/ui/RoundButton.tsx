@@ -12,6 +12,7 @@ export interface RoundButtonProps extends TapProps {
   /** A solid disc of this colour, with a solid dark icon. */
   solid?: string;
   size?: number;
+  iconSize?: number;
 }
 
 export function RoundButton({
@@ -20,6 +21,7 @@ export function RoundButton({
   bare,
   solid,
   size = TOUCH_TARGET,
+  iconSize = solid ? Math.round(size * 0.38) : undefined,
   style,
   ...rest
 }: RoundButtonProps) {
@@ -34,11 +36,7 @@ export function RoundButton({
         style,
       ]}
     >
-      {solid ? (
-        <Glyph name={glyph} size={Math.round(size * 0.38)} color={colors.onAccent} filled />
-      ) : (
-        <Glyph name={glyph} />
-      )}
+      <Glyph name={glyph} size={iconSize} color={solid ? colors.onAccent : colors.text} filled={!!solid} />
     </Tap>
   );
 }

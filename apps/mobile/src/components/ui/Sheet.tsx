@@ -7,14 +7,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useStillness } from '@/providers/motion';
 import { usePrompts } from '@/providers/prompts';
-import { colors, duration, layout, radius, space } from '@/theme';
+import { colors, COLUMN_WIDTH, duration, layout, radius, space } from '@/theme';
 
 import { outOfReach } from './out-of-reach';
 import { RoundButton } from './RoundButton';
@@ -71,6 +71,7 @@ export function Sheet(props: SheetProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isStill = useStillness();
+  const marginHorizontal = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
 
   useEffect(() => {
     state.setState({ sheetOpen: true });
@@ -95,6 +96,7 @@ export function Sheet(props: SheetProps) {
       {...UNLABELLED}
       // Also called once an unmounted sheet has slid away, by when its owner may have opened another.
       onDismiss={() => sheet.current && onClose()}
+      style={{ marginHorizontal }}
       topInset={insets.top + space.xxl}
       backdropComponent={Scrim}
       backgroundComponent={Surface}
