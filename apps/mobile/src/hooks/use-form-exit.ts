@@ -1,7 +1,6 @@
 import type { Action } from '@hourwick/core/change';
 import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useTracker } from '@/providers/tracker';
 
@@ -21,9 +20,15 @@ export function useFormExit(isEdited: boolean, problems: Record<string, string |
       destructive: true,
     });
 
-  usePreventRemove(isEdited, async ({ data }) => {
-    if (isDone.current || (await mayDiscard())) navigation.dispatch(data.action);
-  });
+  // Forms disable the native dismiss gesture, so this event is enough. usePreventRemove would render
+  // the form and the whole stack a second time on mount.
+  useEffect(() =>
+    navigation.addListener('beforeRemove', async (event) => {
+      if (!isEdited || isDone.current) return;
+      event.preventDefault();
+      if (await mayDiscard()) navigation.dispatch(event.data.action);
+    }),
+  );
 
   async function finish(action: Action, undo?: string): Promise<boolean> {
     if (isDone.current || !(await tracker.run(action, { undo })) || isDone.current) return false;

@@ -1,8 +1,8 @@
-import { allTime, habitsOf } from '@hourwick/core/analytics';
+import { allTime } from '@hourwick/core/analytics';
 import { type Day, holdsDay, rangeAround, type RangeKind } from '@hourwick/core/calendar';
 import { hasEntries } from '@hourwick/core/entries';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 
 import { TabPage, TabScroll } from '@/components/shell/TabPage';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -10,12 +10,9 @@ import { Blank } from '@/components/ui/Blank';
 import { Segments } from '@/components/ui/Segments';
 import { useLedger, useTracked } from '@/providers/tracker';
 
-import { GoalsCard } from './GoalsCard';
-import { HabitTiles } from './HabitTiles';
-import { HourMap } from './HourMap';
+import { HabitCards } from './HabitCards';
 import { RangeFigures } from './RangeFigures';
 import { RangeStepper } from './RangeStepper';
-import { YearMap } from './YearMap';
 
 const KINDS = { day: 'Day', week: 'Week', month: 'Month' };
 
@@ -26,9 +23,6 @@ function Figures() {
   const day = picked ?? ledger.today;
   const around = (anchor: Day) => rangeAround(kind, anchor, ledger.locale.firstWeekday);
   const totals = useMemo(() => allTime(ledger), [ledger]);
-  const habits = useMemo(() => habitsOf(ledger), [ledger]);
-  // The maps lie below the first screenful, so the first paint does not wait for them.
-  const showsMaps = useDeferredValue(true, false);
 
   return (
     <>
@@ -39,15 +33,12 @@ function Figures() {
         onStep={(to) => setPicked(holdsDay(around(to), ledger.today) ? null : to)}
       />
       <RangeFigures kind={kind} day={day} allTime={totals} />
-      <HabitTiles habits={habits} allTime={totals} />
-      <GoalsCard day={day} />
-      {showsMaps && <YearMap />}
-      {showsMaps && habits && <HourMap habits={habits} />}
+      <HabitCards day={day} />
     </>
   );
 }
 
-export function AnalyticsScreen() {
+export const AnalyticsScreen = memo(function AnalyticsScreen() {
   const hasHistory = useTracked(
     ({ ledger: { data } }) => hasEntries(data) || data.sessions.newest(1)[0]?.status === 'completed',
   );
@@ -64,4 +55,4 @@ export function AnalyticsScreen() {
       </TabScroll>
     </TabPage>
   );
-}
+});

@@ -1,3 +1,4 @@
+import type { Ledger } from '@hourwick/core/analytics';
 import { dateOf, type Day, daysIn, formatDay, formatDuration, rangeAround } from '@hourwick/core/calendar';
 import { plural } from '@hourwick/core/model';
 import { memo, useState } from 'react';
@@ -6,7 +7,6 @@ import { Path } from 'react-native-svg';
 import { ReadingHistory } from '@/components/ui/Blank';
 import { Frost } from '@/components/ui/Frost';
 import { useCardWidth } from '@/hooks/use-room';
-import { useLedger } from '@/providers/tracker';
 import { colors } from '@/theme';
 
 import { AxisLabel, box, Chart } from './Chart';
@@ -19,8 +19,7 @@ const WEEKS_PER_BAND = 27;
 const LABEL_HEIGHT = 22;
 
 /** A year of days, a column for each week. */
-export const YearMap = memo(function YearMap() {
-  const ledger = useLedger();
+export const YearMap = memo(function YearMap({ ledger }: { ledger: Ledger }) {
   const width = useCardWidth();
   const [chosenDay, setChosenDay] = useState<Day>();
   const first = rangeAround('week', ledger.today, ledger.locale.firstWeekday).first - 7 * (WEEKS - 1);

@@ -2,7 +2,7 @@ import { formatCountdown, formatTime } from '@hourwick/core/calendar';
 import { clamp } from '@hourwick/core/model';
 import { EXTENSION_MINUTES, PHASE_NAMES, sendTimer, type TimerView } from '@hourwick/core/timer';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Circle } from 'react-native-progress';
+import { ProgressCircle } from 'react-native-progress/Circle';
 
 import { useSecondsLeft } from '@/components/shell/Clocks';
 import { Tap } from '@/components/ui/Tap';
@@ -28,9 +28,7 @@ function Arc({ timer, size }: FaceProps) {
   const color = phaseColors[timer.phase];
   return (
     <View aria-hidden style={[styles.arc, { backgroundColor: tint(color, 0.05) }]}>
-      <Circle
-        // The library's own animation would run on the JS thread at each tick.
-        animated={false}
+      <ProgressCircle
         size={size}
         progress={useShownSeconds(timer) / timer.totalSeconds}
         thickness={10}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 
 import { TabPage, TabScroll } from '@/components/shell/TabPage';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -12,7 +13,7 @@ import { QuickPresets } from './Presets';
 import { SubjectButton } from './SubjectButton';
 import { Transport } from './Transport';
 
-export function FocusScreen() {
+export const FocusScreen = memo(function FocusScreen() {
   const timer = useTimerView();
   return (
     <TabPage
@@ -41,4 +42,4 @@ export function FocusScreen() {
       </TabScroll>
     </TabPage>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { DAYS_BEFORE_INSIGHTS, insightsOf } from '@hourwick/core/insights';
+import { memo } from 'react';
 
 import { TabPage, TabScroll } from '@/components/shell/TabPage';
 import { Blank, ReadingHistory } from '@/components/ui/Blank';
@@ -7,7 +8,7 @@ import { useLedger } from '@/providers/tracker';
 
 import { InsightCard } from './InsightCard';
 
-export function InsightsScreen() {
+export const InsightsScreen = memo(function InsightsScreen() {
   const list = insightsOf(useLedger());
   return (
     <TabPage title="Insights" eyebrow="Your patterns" mood="insights">
@@ -34,4 +35,4 @@ export function InsightsScreen() {
       </TabScroll>
     </TabPage>
   );
-}
+});

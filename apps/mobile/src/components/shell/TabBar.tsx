@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import { router } from 'expo-router';
-import type { RefObject } from 'react';
+import { memo, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +17,7 @@ export interface TabBarProps {
   blurTarget: RefObject<View | null>;
 }
 
-export function TabBar({ current, blurTarget }: TabBarProps) {
+export const TabBar = memo(function TabBar({ current, blurTarget }: TabBarProps) {
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
     <BlurView tint="dark" intensity={60} blurTarget={blurTarget} blurMethod="dimezisBlurViewSdk31Plus">
@@ -46,7 +46,7 @@ export function TabBar({ current, blurTarget }: TabBarProps) {
       </View>
     </BlurView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: tint(colors.ground, 0.8) },

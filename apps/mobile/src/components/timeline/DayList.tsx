@@ -21,6 +21,8 @@ export interface DayListProps {
 
 const keyOf = (row: DayRow) => (row.kind === 'entry' ? row.entry.id : `gap ${row.start}`);
 const kindOf = (row: DayRow) => row.kind;
+// Changing the day replaces every mounted row, so few rows are mounted off screen.
+const DRAW_DISTANCE = 120;
 const NO_ANCHORING = { disabled: true };
 const NOTHING_LOGGED = (
   <View style={layout.column}>
@@ -58,6 +60,7 @@ export function DayList({ day, bottomSpace }: DayListProps) {
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={kindOf}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={NO_ANCHORING}
         ListHeaderComponent={header}
         ListEmptyComponent={rows ? holdsLive ? null : NOTHING_LOGGED : <ReadingHistory />}

@@ -1,7 +1,7 @@
 import { formatDate } from '@hourwick/core/calendar';
 import { hasEntries } from '@hourwick/core/entries';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +15,7 @@ import { DayList } from './DayList';
 import { MonthSheet } from './MonthSheet';
 import { WeekPills } from './WeekPills';
 
-export function TimelineScreen() {
+export const TimelineScreen = memo(function TimelineScreen() {
   const today = useToday();
   const day = useTracked((state) => state.pickedDay) ?? today;
   const canSearch = useTracked((state) => hasEntries(state.ledger.data));
@@ -52,7 +52,7 @@ export function TimelineScreen() {
       {isPicking && <MonthSheet day={day} onClose={() => setIsPicking(false)} />}
     </TabPage>
   );
-}
+});
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },

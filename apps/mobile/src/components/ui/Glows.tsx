@@ -11,13 +11,44 @@ const drift = (x: number, y: number) =>
     to: { transform: [{ translateX: x }, { translateY: y }] },
   });
 
-const PLACES = [
+const LAYERS = [
   { x: 0.08, y: 0.02, opacity: MAX_GLOW_OPACITY, seconds: 17, path: drift(70, 50) },
   { x: 1, y: 0.88, opacity: 0.34, seconds: 23, path: drift(-60, -80) },
 ];
 
 // Drawn small and scaled up: a gradient loses nothing, and its bitmap stays small.
 const DRAWN_SIZE = 200;
+
+const STOP_OPACITIES = [1, 0.72, 0.34, 0.09, 0];
+
+interface GlowGradientProps {
+  color: string;
+  opacity: number;
+  scale: number;
+}
+
+const GlowGradient = memo(function GlowGradient({ color, opacity, scale }: GlowGradientProps) {
+  const gradientId = useId();
+  return (
+    <View style={{ transform: [{ scale }] }}>
+      <Svg width={DRAWN_SIZE} height={DRAWN_SIZE}>
+        <Defs>
+          <RadialGradient id={gradientId}>
+            {STOP_OPACITIES.map((stopOpacity, index) => (
+              <Stop
+                key={index}
+                offset={index / (STOP_OPACITIES.length - 1)}
+                stopColor={color}
+                stopOpacity={opacity * stopOpacity}
+              />
+            ))}
+          </RadialGradient>
+        </Defs>
+        <Circle cx="50%" cy="50%" r="50%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+});
 
 export interface GlowsProps {
   mood: Mood;
@@ -27,42 +58,25 @@ export interface GlowsProps {
 /** The background: two soft glows that drift. */
 export const Glows = memo(function Glows({ mood, moving }: GlowsProps) {
   const { width, height } = useWindowDimensions();
-  const id = useId();
   const scale = (Math.max(width, height) * 0.95) / DRAWN_SIZE;
   return (
     <View aria-hidden style={[layout.overlay, styles.ground]}>
-      {PLACES.map((place, index) => (
+      {LAYERS.map((layer, index) => (
         <Animated.View
           key={index}
           style={{
             position: 'absolute',
-            left: place.x * width - DRAWN_SIZE / 2,
-            top: place.y * height - DRAWN_SIZE / 2,
-            animationName: place.path,
-            animationDuration: `${place.seconds}s`,
+            left: layer.x * width - DRAWN_SIZE / 2,
+            top: layer.y * height - DRAWN_SIZE / 2,
+            animationName: layer.path,
+            animationDuration: `${layer.seconds}s`,
             animationDirection: 'alternate',
             animationIterationCount: 'infinite',
             animationTimingFunction: 'ease-in-out',
             animationPlayState: moving ? 'running' : 'paused',
           }}
         >
-          <View style={{ transform: [{ scale }] }}>
-            <Svg width={DRAWN_SIZE} height={DRAWN_SIZE}>
-              <Defs>
-                <RadialGradient id={`${id}${index}`}>
-                  {[1, 0.72, 0.34, 0.09, 0].map((strength, step) => (
-                    <Stop
-                      key={step}
-                      offset={step / 4}
-                      stopColor={glows[mood][index]}
-                      stopOpacity={place.opacity * strength}
-                    />
-                  ))}
-                </RadialGradient>
-              </Defs>
-              <Circle cx="50%" cy="50%" r="50%" fill={`url(#${id}${index})`} />
-            </Svg>
-          </View>
+          <GlowGradient color={glows[mood][index]!} opacity={layer.opacity} scale={scale} />
         </Animated.View>
       ))}
     </View>
