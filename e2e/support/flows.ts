@@ -81,6 +81,7 @@ const runSampleFlow: Flow = async (app, inspectScreen) => {
     ['earlier-sheet', app.getButton('Switched earlier')],
     ['gap-sheet', app.getByTestId('gap-row').first()],
     ['month-sheet', app.getButton('Go to date')],
+    ['running-editor', app.getByTestId('running-time')],
     ['editor', app.getByTestId('entry-row').nth(1)],
   ] as const) {
     await opener.click();

@@ -10,6 +10,11 @@ async function openLink(url) {
 
 const getSelectedTab = () => screen.getByRole('tab', { selected: true });
 
+it('selects the tab that the launch URL names', async () => {
+  await launchApp({ url: '/insights' });
+  expect(getSelectedTab()).toHaveAccessibleName('Insights');
+});
+
 describe.each([
   ['/start?category=Study', 'Timeline', 'running-card'],
   ['/start-focus', 'Focus', 'breathing-ring'],

@@ -20,6 +20,25 @@ it('shows an inline error and saves nothing when the end is before the start', a
   expect(storage.values.get('entries')).toBe('[]');
 });
 
+it('moves an end before the start to the next day on request', async () => {
+  await launchApp();
+  await submitEntry('Work', '22:00', '00:30');
+  await pressButton('End on the next day');
+  await pressButton('Save');
+  expect(listEntryRows()).toEqual([expect.stringContaining('22:00–00:30, 2 h 30 m')]);
+});
+
+it('finishes a running entry at an earlier time with "Set end"', async () => {
+  await launchApp();
+  await pressButton('Start Work');
+  jest.setSystemTime(Date.parse('2027-01-07T18:00+01:00'));
+  await pressElement(screen.getByTestId('running-time'));
+  await pressButton('Set end');
+  pickTime('End time', '13:00');
+  await pressButton('Save');
+  expect(listEntryRows()).toEqual(['Work, 12:00–13:00, 1 h']);
+});
+
 it('trims the other entry on "Trim other"', async () => {
   await launchApp();
   await submitEntry('Work', '09:00', '10:30');

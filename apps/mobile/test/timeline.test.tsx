@@ -64,6 +64,14 @@ describe('with one entry', () => {
     expect(listEntryRows()).toContain('Study, 10:30–12:00, 1 h 30 m');
   });
 
+  it('opens the editor over a gap to log part of it', async () => {
+    await submitEntry('Work', '11:30', '12:00');
+    await pressElement(screen.getByTestId('gap-row'));
+    await pressButton('Log only part of it');
+    expect(screen.getByLabelText('Start time')).toHaveAccessibilityValue({ text: '10:30' });
+    expect(screen.getByLabelText('End time')).toHaveAccessibilityValue({ text: '11:30' });
+  });
+
   it('applies a time zone change on return to the foreground', async () => {
     await setAppState('background');
     services.readLocale.mockReturnValue({ zone: 'Europe/Istanbul', firstWeekday: 1, uses24Hours: true });
@@ -94,6 +102,13 @@ describe('with a live entry', () => {
     await pressButton('Stop Work');
     await openTab('Timeline');
     expect(listEntryRows()).toEqual(['Work, 12:00–12:02, 2 m']);
+  });
+
+  it('resumes from the original start when Stop is undone', async () => {
+    await pressButton('Stop');
+    await pressButton('Undo');
+    expect(screen.getByTestId('running-time')).toHaveTextContent('02:00');
+    expect(listEntryRows()).toEqual([]);
   });
 
   it('asks for the real end after 24 hours', async () => {

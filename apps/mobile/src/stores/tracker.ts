@@ -27,7 +27,7 @@ export interface TrackerState {
   pickedFile: PickedFile | null;
 }
 
-interface RunOptions {
+export interface RunOptions {
   /** Shown, with Undo, once the action has changed entries. */
   undo?: string;
 }

@@ -138,7 +138,7 @@ const lowFocusDay: Rule = ({ ledger }) => {
   const value = Math.round(lowest.score);
   return {
     kind: 'lowFocusDay',
-    title: `${name} could be better`,
+    title: `Improve ${name}s`,
     body: `${name} has your lowest average focus score, so try ${advice}.`,
     value,
     figure: `${value}/100`,

@@ -25,6 +25,8 @@ export function EntryForm({ initial, deepSession }: EntryFormProps) {
   const tracker = useTracker();
   const [draft, setDraft] = useState(initial);
   const edit = (changes: Partial<EntryDraft>) => setDraft((current) => ({ ...current, ...changes }));
+  const setOngoing = (isOngoing: boolean) =>
+    edit({ end: isOngoing ? null : (initial.end ?? tracker.context().now) });
   const problems = draftProblems(draft, useData('running'), tracker.context().now);
   const exit = useFormExit(!shallow(draft, initial), problems);
 
@@ -50,7 +52,15 @@ export function EntryForm({ initial, deepSession }: EntryFormProps) {
       <PageScroll>
         {!initial.isNew && (
           <ButtonRow>
-            {initial.end !== null && (
+            {initial.end === null ? (
+              <ActionButton
+                label="Set end"
+                glyph="clock"
+                tone="quiet"
+                disabled={draft.end !== null}
+                onPress={() => setOngoing(false)}
+              />
+            ) : (
               <ActionButton
                 label="Continue"
                 accessibilityHint="Starts tracking this again"
@@ -82,7 +92,7 @@ export function EntryForm({ initial, deepSession }: EntryFormProps) {
             label="Ongoing"
             detail="Keeps running until you stop it"
             value={draft.end === null}
-            onChange={(ongoing) => edit({ end: ongoing ? null : (initial.end ?? tracker.context().now) })}
+            onChange={setOngoing}
           />
           <SwitchRow
             label="Deep work"

@@ -1,4 +1,4 @@
-import { draftOf, type EntryDraft, findEntry, newDraft } from '@hourwick/core/entries';
+import { dayRows, draftOf, type EntryDraft, findEntry, newDraft } from '@hourwick/core/entries';
 import { isLoaded } from '@hourwick/core/model';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -10,9 +10,12 @@ import { useTracked } from '@/providers/tracker';
 
 import { EntryForm } from './EntryForm';
 
-/** Edits the entry that `id` names, or else a new one on the Timeline's day. */
+/**
+ * Edits the entry with the route parameter `id`. Without it, creates one on the Timeline's day,
+ * over the gap that begins at the epoch milliseconds `gapStart` if there is one.
+ */
 export function EntryScreen() {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id, gapStart } = useLocalSearchParams<{ id?: string; gapStart?: string }>();
   const { newId } = useServices();
   const [opened, setOpened] = useState<{ draft: EntryDraft; deepSession?: boolean }>();
   const state = useTracked((current) => (opened ? null : current));
@@ -23,7 +26,12 @@ export function EntryScreen() {
   const entry = id ? findEntry(ledger.data, id) : undefined;
   if (entry) setOpened({ draft: draftOf(entry), deepSession: entry.deepSession });
   else if (!id && ledger.reaches(day)) {
-    setOpened({ draft: newDraft(ledger.data, ledger.locale.calendar, day, ledger.now, newId()) });
+    const { data, locale, now } = ledger;
+    const draft = newDraft(data, locale.calendar, day, now, newId());
+    const gap = dayRows(data, locale.calendar, day, now).find(
+      (row) => row.kind === 'gap' && row.start === Number(gapStart),
+    );
+    setOpened({ draft: gap ? { ...draft, start: gap.start, end: gap.end } : draft });
   }
 
   return (

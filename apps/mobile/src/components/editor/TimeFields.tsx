@@ -2,9 +2,11 @@ import { formatDuration } from '@hourwick/core/calendar';
 import type { EntryDraft } from '@hourwick/core/entries';
 import { MINUTE } from '@hourwick/core/model';
 
+import { ActionButton } from '@/components/ui/ActionButton';
 import { Labelled } from '@/components/ui/Labelled';
 import { Pill } from '@/components/ui/Pill';
 import { PillStrip } from '@/components/ui/PillStrip';
+import { useLocale } from '@/providers/tracker';
 
 import { MomentField } from './MomentField';
 
@@ -17,6 +19,7 @@ export interface TimeFieldsProps {
 }
 
 export function TimeFields({ draft: { start, end }, problems, onChange }: TimeFieldsProps) {
+  const { calendar } = useLocale();
   return (
     <>
       <MomentField
@@ -33,6 +36,15 @@ export function TimeFields({ draft: { start, end }, problems, onChange }: TimeFi
             problem={problems.end}
             onChange={(picked) => onChange({ end: picked })}
           />
+          {end < start && calendar.dayOf(end) === calendar.dayOf(start) && (
+            <ActionButton
+              label="End on the next day"
+              tone="quiet"
+              onPress={() =>
+                onChange({ end: calendar.instantAt(calendar.dayOf(end) + 1, calendar.timeOf(end)) })
+              }
+            />
+          )}
           <Labelled label="Duration" aside={problems.end ? undefined : formatDuration(end - start)}>
             <PillStrip role="radiogroup" aria-label="Duration">
               {LENGTHS.map((length) => (

@@ -1,4 +1,3 @@
-import { stopLive } from '@hourwick/core/entries';
 import { categoryOf, type TimeEntry } from '@hourwick/core/model';
 import { PHASE_NAMES, sendTimer } from '@hourwick/core/timer';
 import { type Href, router } from 'expo-router';
@@ -9,7 +8,7 @@ import { Glyph } from '@/components/ui/Glyph';
 import { categoryGlyph, type GlyphName } from '@/components/ui/glyphs';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
-import { useTapAction } from '@/hooks/use-tap-action';
+import { useStopTracking, useTapAction } from '@/hooks/use-tap-action';
 import { useTimerView } from '@/hooks/use-timer-view';
 import { useData } from '@/providers/tracker';
 import { colors, layout, radius, space, tint } from '@/theme';
@@ -51,7 +50,7 @@ function Bar({ glyph, color, text, href, clock, control }: BarProps) {
 }
 
 export function LiveBar({ entry }: { entry: TimeEntry }) {
-  const tap = useTapAction();
+  const stopTracking = useStopTracking();
   const category = categoryOf(useData('categories'), entry.categoryId);
   return (
     <Bar
@@ -60,7 +59,7 @@ export function LiveBar({ entry }: { entry: TimeEntry }) {
       text={entry.title ?? category.name}
       href="/"
       clock={<Stopwatch since={entry.start} kind="strong" />}
-      control={{ label: `Stop ${category.name}`, glyph: 'square', onPress: () => tap(stopLive) }}
+      control={{ label: `Stop ${category.name}`, glyph: 'square', onPress: stopTracking }}
     />
   );
 }

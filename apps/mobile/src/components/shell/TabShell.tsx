@@ -13,12 +13,13 @@ import { LiveBar, TimerBar } from './RunningBars';
 import { TabBar } from './TabBar';
 import { ADD_BUTTON_HEIGHT, RUNNING_BAR_HEIGHT, TAB_BAR_HEIGHT, TABS } from './tabs';
 
-const TabScreens = memo(function TabScreens({ onShow }: { onShow: (route: string) => void }) {
+const TabScreens = memo(function TabScreens({ onTabChange }: { onTabChange: (route: string) => void }) {
   return (
     <Tabs
       tabBar={() => null}
       screenOptions={{ headerShown: false }}
-      screenListeners={({ route }) => ({ focus: () => onShow(route.name) })}
+      // Unlike `focus`, the `state` event also fires for the initial tab.
+      screenListeners={{ state: ({ data: { state } }) => onTabChange(state.routes[state.index]!.name) }}
       screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
     >
       {TABS.map(({ route }) => (
@@ -50,7 +51,7 @@ export function TabShell() {
   return (
     <View style={layout.fill}>
       <BlurTargetView ref={blurTarget} style={layout.fill}>
-        <TabScreens onShow={setCurrent} />
+        <TabScreens onTabChange={setCurrent} />
       </BlurTargetView>
       <View style={styles.dock}>
         {bar && <View style={[layout.column, styles.bar]}>{bar}</View>}

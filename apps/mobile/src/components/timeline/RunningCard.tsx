@@ -1,5 +1,4 @@
 import { formatTime } from '@hourwick/core/calendar';
-import { stopLive } from '@hourwick/core/entries';
 import { categoryOf, type TimeEntry, toInstant } from '@hourwick/core/model';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +10,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { useTextScale } from '@/hooks/use-room';
-import { useTapAction } from '@/hooks/use-tap-action';
+import { useStopTracking } from '@/hooks/use-tap-action';
 import { useData, useLocale } from '@/providers/tracker';
 import { colors, layout, space, tint } from '@/theme';
 
@@ -21,7 +20,7 @@ import { openEntry } from './EntryCard';
 const MIN_TITLE_WIDTH = 76;
 
 export function RunningCard({ entry }: { entry: TimeEntry }) {
-  const tap = useTapAction();
+  const stopTracking = useStopTracking();
   const locale = useLocale();
   const textScale = useTextScale();
   const { name, color, icon } = categoryOf(useData('categories'), entry.categoryId);
@@ -52,7 +51,7 @@ export function RunningCard({ entry }: { entry: TimeEntry }) {
             <Stopwatch since={entry.start} kind="figure" />
           </View>
         </Tap>
-        <RoundButton label="Stop" glyph="square" solid={color} onPress={() => tap(stopLive)} />
+        <RoundButton label="Stop" glyph="square" solid={color} onPress={stopTracking} />
       </View>
       <Tap
         aria-label="Switched earlier"
