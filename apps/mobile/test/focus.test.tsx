@@ -1,5 +1,8 @@
-import { HOUR, MINUTE } from '@hourwick/core/model';
-import { readAllData } from '@hourwick/core/test/stored-data';
+import { DAY, HOUR, MINUTE } from '@hourwick/core/model';
+import { createHourlyHistory } from '@hourwick/core/test/history';
+import { Scenario } from '@hourwick/core/test/scenario';
+import { createStoreWith, readAllData } from '@hourwick/core/test/stored-data';
+import { startFocus } from '@hourwick/core/timer';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
@@ -75,6 +78,15 @@ describe('after the process is killed', () => {
     expect(services.notifier.fire(now)).toMatchObject([{ phase: 'work' }]);
     await launchApp({ url: '/focus', services, now });
     expect(screen.getByTestId('countdown')).toHaveTextContent('03:00');
+  });
+
+  it('completes a phase whose overlap check needs a page that launch does not read', async () => {
+    const scenario = new Scenario();
+    scenario.data = createHourlyHistory(NOW + 60 * DAY, 1400);
+    scenario.runAction(startFocus);
+    const storage = await createStoreWith(scenario.data, NOW);
+    await launchApp({ url: '/focus', services: createServices({ storage }), now: NOW + 90 * DAY });
+    expect(screen.getByTestId('session-streak')).toHaveTextContent('1');
   });
 
   it.each([

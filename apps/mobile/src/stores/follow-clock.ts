@@ -1,6 +1,6 @@
 import { applyAction } from '@hourwick/core/actions';
 import type { Ledger } from '@hourwick/core/analytics';
-import { clamp, MINUTE, SECOND } from '@hourwick/core/model';
+import { clamp, HistoryNotLoaded, MINUTE, SECOND } from '@hourwick/core/model';
 import { currentRun, settleAwayWork } from '@hourwick/core/timer';
 import { AppState } from 'react-native';
 
@@ -13,6 +13,18 @@ const RETRY_AFTER = 5 * SECOND;
 function isStale({ now: then, live }: Ledger, now: number): boolean {
   const liveMinutes = (at: number) => (live ? Math.round((at - live.start) / MINUTE) : 0);
   return Math.floor(now / MINUTE) !== Math.floor(then / MINUTE) || liveMinutes(now) !== liveMinutes(then);
+}
+
+/** Returns whether a tick at the current time may change the stored data. */
+function isUpdateDue(tracker: Tracker): boolean {
+  const { data } = tracker.database;
+  try {
+    return applyAction(data, tracker.context()).data !== data;
+  } catch (error) {
+    // Database.update loads the missing pages and retries.
+    if (error instanceof HistoryNotLoaded) return true;
+    throw error;
+  }
 }
 
 /**
@@ -33,16 +45,14 @@ export function followClock(tracker: Tracker): () => void {
     mayAskAboutAway = keep !== null && (await tracker.run(settleAwayWork(keep)));
   }
 
-  async function beat() {
-    const { data } = tracker.database;
-    const isDue = applyAction(data, tracker.context()).data !== data;
-    const isCaughtUp = !isDue || (await tracker.run());
+  async function runTick() {
+    const isCaughtUp = !isUpdateDue(tracker) || (await tracker.run());
     if (isStale(tracker.ledger, Date.now())) tracker.publish();
     void askAboutAway();
 
     const untilPhaseEnd = (currentRun(tracker.database.data.timerRuntime)?.end ?? Infinity) - Date.now();
     clearTimeout(timeout);
-    if (isAwake) timeout = setTimeout(beat, isCaughtUp ? clamp(untilPhaseEnd, 1, SECOND) : RETRY_AFTER);
+    if (isAwake) timeout = setTimeout(runTick, isCaughtUp ? clamp(untilPhaseEnd, 1, SECOND) : RETRY_AFTER);
   }
 
   function wake() {
@@ -52,7 +62,7 @@ export function followClock(tracker: Tracker): () => void {
       tracker.state.setState({ inSightSince: Date.now() });
     }
     void tracker.syncAlerts();
-    void beat();
+    void runTick();
   }
 
   function sleep() {
