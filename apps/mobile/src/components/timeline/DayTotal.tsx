@@ -1,19 +1,24 @@
 import { type Day, formatDuration } from '@hourwick/core/calendar';
 import { blocksIn } from '@hourwick/core/entries';
 import { categoryOf, lengthOf } from '@hourwick/core/model';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
 import { useLedger } from '@/providers/tracker';
 import { colors, layout, radius } from '@/theme';
+
+const BandSegment = memo(function BandSegment(style: Pick<ViewStyle, 'left' | 'width' | 'backgroundColor'>) {
+  return <View style={[styles.block, style]} />;
+});
 
 /** The day's total, over a band that shows its hours from midnight to midnight. */
 export function DayTotal({ day }: { day: Day }) {
   const ledger = useLedger();
   if (!ledger.reaches(day)) return null;
   const { data, now, today } = ledger;
-  const whole = ledger.locale.calendar.spanOf(day);
-  const share = (length: number) => `${(100 * length) / lengthOf(whole)}%` as const;
+  const daySpan = ledger.locale.calendar.spanOf(day);
+  const toPercentage = (length: number) => `${(100 * length) / lengthOf(daySpan)}%` as const;
 
   return (
     <View style={styles.total}>
@@ -24,20 +29,17 @@ export function DayTotal({ day }: { day: Day }) {
         </Txt>
       </View>
       <View testID="day-band" style={styles.band}>
-        {blocksIn(data, whole, now).map((block, index) => (
-          <View
+        {blocksIn(data, daySpan, now).map((block, index) => (
+          <BandSegment
             key={index}
-            style={[
-              styles.block,
-              {
-                left: share(block.start - whole.start),
-                width: share(lengthOf(block)),
-                backgroundColor: categoryOf(data.categories, block.entry.categoryId).color,
-              },
-            ]}
+            left={toPercentage(block.start - daySpan.start)}
+            width={toPercentage(lengthOf(block))}
+            backgroundColor={categoryOf(data.categories, block.entry.categoryId).color}
           />
         ))}
-        {day === today && <View style={[styles.block, styles.now, { left: share(now - whole.start) }]} />}
+        {day === today && (
+          <View style={[styles.block, styles.now, { left: toPercentage(now - daySpan.start) }]} />
+        )}
       </View>
     </View>
   );
