@@ -1,5 +1,4 @@
-import { writeBackup } from '@hourwick/core/transfer';
-import { runJob } from '@hourwick/core/jobs';
+import { exportBackup } from '@hourwick/core/test/files';
 import { createPickedFile } from '@hourwick/core/test/picked-file';
 import { Scenario, WORK_ID } from '@hourwick/core/test/scenario';
 import { createStoreWith } from '@hourwick/core/test/stored-data';
@@ -37,9 +36,9 @@ it('shares the damaged value on "Export raw data"', async () => {
 });
 
 it('restores lost entries from a backup', async () => {
-  const { parts } = await runJob(writeBackup(scenario.data, scenario.calendar, NOW));
+  const backupText = await exportBackup(scenario);
   const { files } = await launchWithValue('entries', '[{"id":');
-  files.pick.mockResolvedValue(createPickedFile(parts.join('')));
+  files.pick.mockResolvedValue(createPickedFile(backupText));
   await pressButton('Restore from a backup');
   await pressButton('Restore');
   expect(listEntryRows()).toHaveLength(1);

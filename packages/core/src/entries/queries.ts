@@ -4,6 +4,7 @@ import {
   freeParts,
   LONGEST_ENTRY,
   type Span,
+  spanOf,
   type TimeEntry,
   toInstant,
   toIso,
@@ -33,7 +34,7 @@ export function finishedBlocksIn(data: Data, span: Span): Block[] {
   return data.entries
     .startingIn(span.start - LONGEST_ENTRY, span.end)
     .filter((entry) => entry.end > from)
-    .map((entry) => ({ entry, start: toInstant(entry.start), end: toInstant(entry.end) }));
+    .map((entry) => ({ entry, ...spanOf(entry) }));
 }
 
 /** As `finishedBlocksIn`, with the live entry too. */

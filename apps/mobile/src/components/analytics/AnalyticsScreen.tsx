@@ -33,7 +33,7 @@ function Figures() {
         onStep={(to) => setPicked(holdsDay(around(to), ledger.today) ? null : to)}
       />
       <RangeFigures kind={kind} day={day} allTime={totals} />
-      <HabitCards day={day} />
+      <HabitCards day={day} allTime={totals} />
     </>
   );
 }

@@ -28,9 +28,8 @@ export function EntryScreen() {
   else if (!id && ledger.reaches(day)) {
     const { data, locale, now } = ledger;
     const draft = newDraft(data, locale.calendar, day, now, newId());
-    const gap = dayRows(data, locale.calendar, day, now).find(
-      (row) => row.kind === 'gap' && row.start === Number(gapStart),
-    );
+    const rows = gapStart ? dayRows(data, locale.calendar, day, now) : [];
+    const gap = rows.find((row) => row.kind === 'gap' && row.start === Number(gapStart));
     setOpened({ draft: gap ? { ...draft, start: gap.start, end: gap.end } : draft });
   }
 
